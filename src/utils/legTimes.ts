@@ -1,0 +1,44 @@
+import type { Member } from '../types/results';
+import { goodTimes } from './goodTimes';
+import { finishTime } from './teamTotal';
+
+export type Split =
+  | { kind: 'good'; seconds: number; leg: number }
+  | { kind: 'doubtful'; seconds: number }
+  | { kind: 'missing' }
+  | { kind: 'dnf' };
+
+export interface MemberSplits {
+  splits: Split[];
+  /** The member retired, but no row is left to say so in. */
+  dnfUnderTable: boolean;
+}
+
+/** The row after the member's last time, if the route has one left. */
+function dnfRow(member: Member, finishIndex: number): number | undefined {
+  const row = member.times.map(time => time !== null).lastIndexOf(true) + 1;
+  const finished = finishTime(member, finishIndex) !== undefined;
+  return finished || row === member.times.length ? undefined : row;
+}
+
+/** One member's column of the split table. */
+export function legTimes(member: Member, finishIndex: number): MemberSplits {
+  const good = goodTimes(member.times, finishIndex);
+  const retired = member.status === 'DNF';
+  const dnfAt = retired ? dnfRow(member, finishIndex) : undefined;
+
+  let previous = 0;
+  const splits = member.times.map((seconds, index): Split => {
+    if (seconds === null) {
+      return { kind: index === dnfAt ? 'dnf' : 'missing' };
+    }
+    if (good[index] === null) {
+      return { kind: 'doubtful', seconds };
+    }
+    const leg = seconds - previous;
+    previous = seconds;
+    return { kind: 'good', seconds, leg };
+  });
+
+  return { splits, dnfUnderTable: retired && dnfAt === undefined };
+}
