@@ -1,0 +1,35 @@
+const DECIMAL = /^[+-]?\d+(?:[.,]\d+)?$/;
+
+/** "52.310" is 52 seconds from one tool, and 52,310 from another. */
+const FRACTION_OR_THOUSANDS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+export function isBlank(value: unknown): boolean {
+  return value === null || (typeof value === 'string' && value.trim() === '');
+}
+
+/** A number, or digits in a string. Anything else gives NaN. */
+export function readDecimal(value: unknown): number {
+  if (typeof value === 'string' && DECIMAL.test(value.trim())) {
+    return Number(value.replace(',', '.'));
+  }
+  return typeof value === 'number' ? value : NaN;
+}
+
+function isAmbiguous(value: unknown): boolean {
+  return typeof value === 'string' && FRACTION_OR_THOUSANDS.test(value.trim());
+}
+
+/** Seconds or a rank, rounded down. Undefined if the value is neither. */
+export function readWhole(value: unknown): number | undefined {
+  const whole = Math.floor(readDecimal(value));
+  // Adding zero turns -0, which JSON would not store, into 0.
+  return Number.isSafeInteger(whole) && !isAmbiguous(value)
+    ? whole + 0
+    : undefined;
+}
+
+export function numberProblem(value: unknown): string {
+  return isAmbiguous(value)
+    ? 'could be a fraction or thousands: write it as a JSON number'
+    : 'is not a number';
+}
