@@ -27,7 +27,11 @@ function edition(year: number, date: string): FeedRace {
     route(SHORT_ROUTE, 220, 3001),
   ];
 
-  const pair = routes[0].teams.find(team => team.categoryId === 'm2');
+  // Someone to search for, in a pair that stays on the course for hours yet.
+  const pair = routes[0].teams.find(
+    ({ categoryId, members }) =>
+      categoryId === 'm2' && (members[0].times.at(-1) ?? 0) > 21 * 3600,
+  );
   if (pair) {
     pair.members[1].lastName = 'Hének';
   }

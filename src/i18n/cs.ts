@@ -46,7 +46,7 @@ export const cs: Strings = {
     pullHint: 'Potažením dolů obnovíte',
     last: 'Naposledy staženo',
     published: time => `Pořadatel zveřejnil: ${time}`,
-    offline: time => `Offline – zobrazena data z ${time}`,
+    offline: time => `Offline – zobrazena data ze dne ${time}`,
   },
 
   errors: {
@@ -105,7 +105,7 @@ export const cs: Strings = {
   // Names from the feed cannot be declined, so each follows a colon or a noun.
   course: {
     noCheckpoint: 'Zatím bez mezičasu',
-    placeThere: value => `průběžně ${ordinal(value)}`,
+    placeThere: value => `průběžně${NO_BREAK_SPACE}${ordinal(value)}`,
     timed: (timed, expected) => `změřeno ${timed} ${outOf(expected)}`,
     gotAsFarAs: checkpoint => `Poslední kontrola: ${checkpoint}`,
     parted: (stopped, going) => `Končí: ${stopped} · Dál na trati: ${going}`,

@@ -2,6 +2,7 @@ import { RANK_KINDS } from '../types/results';
 import type { RankKind, Route, Team } from '../types/results';
 import { gapToWinner } from './gapToWinner';
 import { legTimes } from './legTimes';
+import { placeCurve } from './placeCurve';
 import { placesAlong } from './places';
 import { rankedCount } from './ranking';
 import { categoryOf } from './routeCategories';
@@ -15,9 +16,11 @@ function rankFacts(route: Route, team: Team, kind: RankKind) {
 
 /** All that opening a team's row adds. */
 export function detailFacts(route: Route, team: Team) {
+  const places = placesAlong(route, team);
   return {
     checkpoints: route.checkpoints,
-    places: placesAlong(route, team),
+    places,
+    curve: placeCurve(places),
     columns: team.members.map(member => ({
       member,
       ...legTimes(member, route.finishIndex),

@@ -17,6 +17,9 @@ interface FilterBarProps {
   scope: Scope;
 }
 
+/** Holds the longest label, "Kategorie", and its chevron. */
+const LABEL_WIDTH = 88;
+
 function optionsOf(items: { id: string; name: string }[] = []) {
   return items.map(({ id, name }) => ({ value: id, label: name }));
 }
@@ -24,10 +27,11 @@ function optionsOf(items: { id: string; name: string }[] = []) {
 export const FilterBar: React.FC<FilterBarProps> = ({ scope }) => {
   const { filters } = useStrings();
   const styles = useStyles(stylesFor);
-  const { isNarrow } = useRoom();
+  const { isNarrow, fontScale } = useRoom();
   const dispatch = useAppDispatch();
   const races = useAppSelector(selectResults)?.races ?? [];
   const selection = selectionOf(scope);
+  const segment = [styles.segment, { minWidth: LABEL_WIDTH * fontScale }];
 
   return (
     <View style={[styles.bar, !isNarrow && styles.inOneRow]}>
@@ -37,7 +41,7 @@ export const FilterBar: React.FC<FilterBarProps> = ({ scope }) => {
         value={selection.raceId}
         options={races.map(({ id, label }) => ({ value: id, label }))}
         onChange={raceId => dispatch(select({ raceId }))}
-        style={styles.segment}
+        style={segment}
         testID="results-race-picker"
       />
       <ChoiceField
@@ -46,7 +50,7 @@ export const FilterBar: React.FC<FilterBarProps> = ({ scope }) => {
         value={selection.routeId}
         options={optionsOf(scope.race.routes)}
         onChange={routeId => dispatch(select({ routeId }))}
-        style={styles.segment}
+        style={segment}
         testID="results-route-picker"
       />
       <ChoiceField
@@ -58,7 +62,7 @@ export const FilterBar: React.FC<FilterBarProps> = ({ scope }) => {
           ...optionsOf(scope.route?.categories),
         ]}
         onChange={categoryId => dispatch(select({ categoryId }))}
-        style={styles.segment}
+        style={segment}
         testID="results-category-picker"
       />
     </View>
@@ -80,7 +84,6 @@ const stylesFor = (theme: Theme) =>
     segment: {
       flexGrow: 1,
       flexShrink: 1,
-      minWidth: 76,
       backgroundColor: theme.card,
     },
   });

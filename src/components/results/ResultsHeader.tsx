@@ -34,9 +34,7 @@ export const ResultsHeader: React.FC = () => {
           </Caption>
         )}
         {publishedAt !== undefined && (
-          <Caption>
-            {published(dateText(strings, publishedAt, 'short'))}
-          </Caption>
+          <Caption>{published(dateText(strings, publishedAt, 'full'))}</Caption>
         )}
         <Caption>{isDownloading ? running : pullHint}</Caption>
       </View>

@@ -28,20 +28,20 @@ export function ChoiceField<Value extends string>({
   const chosen = props.options.find(option => option.value === props.value);
   const text = chosen?.label ?? '–';
 
+  const value = (
+    <Text numberOfLines={2} style={[styles.value, styles[look]]}>
+      {text}
+    </Text>
+  );
+
   return (
     <SystemPicker {...props} spokenLabel={`${props.label}: ${text}`}>
       <View style={styles.face}>
-        {look === 'segment' && (
-          <Caption numberOfLines={1}>{props.label}</Caption>
-        )}
-        <View style={styles.value}>
-          <Text numberOfLines={1} style={[styles.text, styles[look]]}>
-            {text}
-          </Text>
-          <View>
-            <ChevronDown size={16} color={theme.accent} />
-          </View>
+        <View style={styles.firstLine}>
+          {look === 'segment' ? <Caption>{props.label}</Caption> : value}
+          <ChevronDown size={16} color={theme.accent} />
         </View>
+        {look === 'segment' && value}
       </View>
     </SystemPicker>
   );
@@ -52,16 +52,15 @@ const stylesFor = (theme: Theme) =>
     face: {
       justifyContent: 'center',
       minHeight: TOUCH_TARGET,
-      paddingVertical: space.xs,
-      paddingLeft: 10,
-      paddingRight: 6,
+      paddingVertical: 5,
+      paddingHorizontal: space.s,
     },
-    value: {
+    firstLine: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
     },
-    text: { flexShrink: 1, color: theme.text },
+    value: { flexShrink: 1, color: theme.text },
     segment: { ...font.detail, ...font.bold },
-    plain: font.body,
+    plain: { ...font.body, paddingHorizontal: space.xs },
   });

@@ -6,11 +6,10 @@ import { useStrings } from '../../../hooks/useStrings';
 import { useTheme } from '../../../hooks/useTheme';
 import { font } from '../../../styles/fonts';
 import type { DetailFacts } from '../../../utils/detailFacts';
-import { placeCurve } from '../../../utils/placeCurve';
 import { Caption } from '../../common/Caption';
 import { detailsWidth } from './tableLayout';
 
-type PlaceChartProps = Pick<DetailFacts, 'checkpoints' | 'places'>;
+type PlaceChartProps = Pick<DetailFacts, 'checkpoints' | 'curve'>;
 
 const HEIGHT = 72;
 const AXIS_WIDTH = 48;
@@ -18,12 +17,12 @@ const AXIS_WIDTH = 48;
 /** The team's place at each checkpoint, the best at the top. */
 export const PlaceChart: React.FC<PlaceChartProps> = ({
   checkpoints,
-  places,
+  curve,
 }) => {
   const { details } = useStrings();
   const theme = useTheme();
   const room = useRoom();
-  const { points, best, worst } = placeCurve(places);
+  const { points, best, worst } = curve;
   if (points.length < 2) {
     return null;
   }

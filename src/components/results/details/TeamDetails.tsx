@@ -13,13 +13,16 @@ interface TeamDetailsProps {
 }
 
 export const TeamDetails = memo<TeamDetailsProps>(({ route, team }) => {
-  const { checkpoints, places, columns, ranks, gap } = detailFacts(route, team);
+  const { checkpoints, places, columns, ranks, gap, curve } = detailFacts(
+    route,
+    team,
+  );
 
   return (
     <View style={styles.details}>
       <SplitTable checkpoints={checkpoints} places={places} columns={columns} />
       {team.status === 'FIN' && <RankSummary ranks={ranks} gap={gap} />}
-      <PlaceChart checkpoints={checkpoints} places={places} />
+      <PlaceChart checkpoints={checkpoints} curve={curve} />
     </View>
   );
 });

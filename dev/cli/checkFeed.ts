@@ -1,0 +1,13 @@
+import { readFeed } from '../../src/lib/readFeed';
+import { buildResults } from '../../src/utils/buildResults';
+import { oneLine, runOnFeedFile } from './feedFile';
+import { feedWarnings } from './feedWarnings';
+import { resultsTable } from './resultsTable';
+
+runOnFeedFile('check-feed', text => {
+  const feed = readFeed(text);
+  console.log(resultsTable(buildResults(feed)).join('\n'));
+  for (const warning of feedWarnings(feed)) {
+    console.error(`warning: ${oneLine(warning)}`);
+  }
+});
