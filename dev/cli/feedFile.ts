@@ -26,6 +26,8 @@ export function runOnFeedFile(name: string, command: (text: string) => void) {
     process.exitCode = 2;
     return;
   }
+  // A reader such as `head` may close the pipe early.
+  process.stdout.on('error', () => process.exit());
   try {
     command(readFeedFile(files[0]));
   } catch (error) {

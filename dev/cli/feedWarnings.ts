@@ -29,10 +29,10 @@ function teamWarnings(team: FeedTeam, route: FeedRoute): string[] {
   const warnings = team.members.flatMap(member => splitWarnings(member, route));
   const finishIndex = findFinishIndex(route.checkpoints);
   for (const member of team.members) {
-    if (member.status === 'FIN' && !finishTime(member, finishIndex)) {
+    if (member.status === 'FIN' && !finishTime(member.times, finishIndex)) {
       warnings.push(`member ${member.id} is FIN but has no finish time`);
     }
-    if (member.status === 'RUN' && finishTime(member, finishIndex)) {
+    if (member.status === 'RUN' && finishTime(member.times, finishIndex)) {
       warnings.push(`member ${member.id} has a finish time but is still RUN`);
     }
   }

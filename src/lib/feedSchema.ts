@@ -1,15 +1,69 @@
 import * as v from 'valibot';
+import { STATUSES } from '../types/results';
+import { yearOf } from '../utils/raceLabel';
 import {
-  date,
-  decimal,
-  flag,
-  group,
-  optional,
-  required,
-  status,
-  text,
-  whole,
+  isBlank,
+  numberProblem,
+  readDecimal,
+  readFlag,
+  readText,
+  readWhole,
 } from './feedValues';
+
+// The schema only checks, and `linkRace` tidies: a transform on each of some
+// 40,000 values would cost more than parsing the feed.
+
+interface Kind {
+  check(input: unknown): boolean;
+  message: v.ErrorMessage<v.CustomIssue>;
+}
+
+const text: Kind = {
+  check: input => readText(input) !== '',
+  message: 'is not text',
+};
+
+const date: Kind = {
+  check: input => yearOf(readText(input)) !== undefined,
+  message: 'is not a date with a four-digit year, such as "2024-06-01"',
+};
+
+const whole: Kind = {
+  check: input => readWhole(input) !== undefined,
+  message: issue => numberProblem(issue.input),
+};
+
+const decimal: Kind = {
+  check: input => Number.isFinite(readDecimal(input)),
+  message: whole.message,
+};
+
+const flag: Kind = {
+  check: input => readFlag(input) !== undefined,
+  message: 'is neither true nor false',
+};
+
+function required({ check, message }: Kind) {
+  return v.custom<unknown>(check, message);
+}
+
+function optional({ check, message }: Kind) {
+  return v.optional(
+    v.custom<unknown>(input => check(input) || isBlank(input), message),
+  );
+}
+
+function inCapitals<Schema extends v.GenericSchema>(schema: Schema) {
+  return v.pipe(
+    v.unknown(),
+    v.transform(input =>
+      isBlank(input) ? undefined : readText(input).toUpperCase() || input,
+    ),
+    schema,
+  );
+}
+
+const status = v.picklist(STATUSES, `is not one of ${STATUSES.join(', ')}`);
 
 function record<Entries extends v.ObjectEntries>(entries: Entries) {
   return v.object(entries, 'is not an object');
@@ -23,7 +77,7 @@ const member = record({
   id: required(text),
   firstName: optional(text),
   lastName: optional(text),
-  status: required(status),
+  status: inCapitals(status),
   // Which splits count depends on the route, so `readSplits` checks them.
   splits: v.optional(v.unknown()),
 });
@@ -34,7 +88,7 @@ const team = record({
   categoryId: required(text),
   bib: optional(text),
   name: optional(text),
-  status: optional(status),
+  status: v.optional(inCapitals(v.optional(status))),
   totalSeconds: optional(whole),
   rankOverall: optional(whole),
   rankGroup: optional(whole),
@@ -59,7 +113,7 @@ const route = record({
 const category = record({
   id: required(text),
   name: required(text),
-  group: required(group),
+  group: required(text),
 });
 
 const race = record({
@@ -78,4 +132,5 @@ export const feedSchema = record({
 });
 
 export type ParsedRace = v.InferOutput<typeof race>;
+export type ParsedRoute = v.InferOutput<typeof route>;
 export type ParsedTeam = v.InferOutput<typeof team>;

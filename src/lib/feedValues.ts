@@ -1,96 +1,57 @@
-import * as v from 'valibot';
-import { STATUSES } from '../types/results';
-import { yearOf } from '../utils/raceLabel';
-import { isBlank, numberProblem, readDecimal, readWhole } from './feedNumbers';
+// Single values, in all the spellings that organisers' tools give them.
 
-/** One kind of value, in all the spellings that organisers' tools give it. */
-interface Kind<Value> {
-  /** Undefined if the input is not of this kind. */
-  read(input: unknown): Value | undefined;
-  problem(input: unknown): string;
-}
+const DECIMAL = /^[+-]?\d+(?:[.,]\d+)?$/;
 
-function readText(input: unknown): string | undefined {
-  if (typeof input === 'string') {
-    return input.trim() || undefined;
-  }
-  return typeof input === 'number' ? String(input) : undefined;
-}
+/** "52.310" is 52 seconds from one tool, and 52,310 from another. */
+const FRACTION_OR_THOUSANDS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
-export const text: Kind<string> = {
-  read: readText,
-  problem: () => 'is not text',
-};
-
-export const group: Kind<string> = {
-  read: input => readText(input)?.toLowerCase().normalize(),
-  problem: text.problem,
-};
-
-export const date: Kind<string> = {
-  read(input) {
-    const written = readText(input);
-    return written && yearOf(written) ? written : undefined;
-  },
-  problem: () => 'is not a date with a four-digit year, such as "2024-06-01"',
-};
-
-export const whole: Kind<number> = { read: readWhole, problem: numberProblem };
-
-export const decimal: Kind<number> = {
-  read(input) {
-    const number = readDecimal(input);
-    return Number.isFinite(number) ? number : undefined;
-  },
-  problem: numberProblem,
-};
-
-function oneOf<Value>(words: [string, Value][]): Kind<Value> {
-  const values = new Map(words);
-  return {
-    read(input) {
-      const word = typeof input === 'boolean' ? `${input}` : readText(input);
-      return word === undefined ? undefined : values.get(word.toUpperCase());
-    },
-    problem: () => `is not one of ${[...values.keys()].join(', ')}`,
-  };
-}
-
-export const status = oneOf(STATUSES.map(each => [each, each]));
-
-export const flag = oneOf([
-  ['TRUE', true],
-  ['FALSE', false],
+const FLAGS = new Map([
+  ['true', true],
   ['1', true],
+  ['false', false],
   ['0', false],
 ]);
 
-export function required<Value>(kind: Kind<Value>) {
-  return v.pipe(
-    v.unknown(),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const value = kind.read(dataset.value);
-      if (value === undefined) {
-        addIssue({ message: kind.problem(dataset.value) });
-        return NEVER;
-      }
-      return value;
-    }),
-  );
+export function isBlank(value: unknown): boolean {
+  return typeof value === 'string'
+    ? value.trim() === ''
+    : value === null || value === undefined;
 }
 
-/** Left out, `null` and `""` all read as absent. */
-export function optional<Value>(kind: Kind<Value>) {
-  return v.optional(
-    v.pipe(
-      v.unknown(),
-      v.rawTransform(({ dataset, addIssue }) => {
-        const value = kind.read(dataset.value);
-        if (value === undefined && !isBlank(dataset.value)) {
-          addIssue({ message: kind.problem(dataset.value) });
-        }
-        return value;
-      }),
-    ),
-  );
+/** Empty for anything but text and numbers. */
+export function readText(value: unknown): string {
+  if (typeof value === 'string') {
+    return value.trim();
+  }
+  return typeof value === 'number' ? String(value) : '';
+}
+
+export function readFlag(value: unknown): boolean | undefined {
+  return typeof value === 'boolean'
+    ? value
+    : FLAGS.get(readText(value).toLowerCase());
+}
+
+/** A number, or digits in a string. Anything else gives NaN. */
+export function readDecimal(value: unknown): number {
+  if (typeof value === 'string' && DECIMAL.test(value.trim())) {
+    return Number(value.replace(',', '.'));
+  }
+  return typeof value === 'number' ? value : NaN;
+}
+
+function isAmbiguous(value: unknown): boolean {
+  return typeof value === 'string' && FRACTION_OR_THOUSANDS.test(value.trim());
+}
+
+/** Seconds or a rank, rounded down. Undefined if the value is neither. */
+export function readWhole(value: unknown): number | undefined {
+  const whole = Math.floor(readDecimal(value));
+  return Number.isSafeInteger(whole) && !isAmbiguous(value) ? whole : undefined;
+}
+
+export function numberProblem(value: unknown): string {
+  return isAmbiguous(value)
+    ? 'could be a fraction or thousands: write it as a JSON number'
+    : 'is not a number';
 }

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { MAX_FEED_CHARACTERS } from '../config/limits';
 import type { Feed } from '../types/feed';
 import { damaged, DownloadError, messageOf, quoted } from './DownloadError';
-import { isBlank } from './feedNumbers';
 import { feedSchema } from './feedSchema';
-import { indexIds, linkRace } from './linkRace';
+import { isBlank, readText } from './feedValues';
+import { indexIds } from './indexIds';
+import { linkRace } from './linkRace';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const ROOT = 'feed';
@@ -21,10 +22,9 @@ function errorFor({ path, input, message }: v.GenericIssue): DownloadError {
   const steps = (path ?? []).map(({ key }) =>
     typeof key === 'number' ? `[${key}]` : `.${key}`,
   );
-  const isMissing = input === undefined || isBlank(input);
   return damaged(
     steps.join('').slice(1) || ROOT,
-    isMissing ? 'is missing' : `${quoted(input)} ${message}`,
+    isBlank(input) ? 'is missing' : `${quoted(input)} ${message}`,
   );
 }
 
@@ -43,7 +43,7 @@ export function readFeed(text: string): Feed {
   const { version, races } = parsed.output;
   indexIds(races, 'races');
   return {
-    version,
+    version: readText(version) || undefined,
     races: races.map((race, index) => linkRace(race, `races[${index}]`)),
   };
 }

@@ -1,7 +1,7 @@
 import type { FeedMember } from '../types/feed';
 import type { Times } from '../types/results';
 import { damaged, quoted } from './DownloadError';
-import { isBlank, numberProblem, readWhole } from './feedNumbers';
+import { isBlank, numberProblem, readWhole } from './feedValues';
 
 /** Each checkpoint's position along the route, by its id. */
 export type Slots = Map<string, number>;
@@ -17,6 +17,14 @@ function isMap(
   return typeof splits === 'object';
 }
 
+function readUntidySplit(value: unknown, path: string): number | null {
+  const seconds = readWhole(value);
+  if (seconds === undefined && !isBlank(value)) {
+    throw damaged(path, `${quoted(value)} ${numberProblem(value)}`);
+  }
+  return seconds ?? null;
+}
+
 /** Lays a member's splits out along the route. `path` is the member's. */
 export function readSplits(
   splits: unknown,
@@ -25,7 +33,7 @@ export function readSplits(
 ): Pick<FeedMember, 'times' | 'ignoredSplits'> {
   const times: Times = new Array(slots.size).fill(null);
   const ignoredSplits: string[] = [];
-  if (splits === undefined || isBlank(splits)) {
+  if (isBlank(splits)) {
     return { times, ignoredSplits };
   }
   if (!isMap(splits, slots)) {
@@ -36,16 +44,14 @@ export function readSplits(
   for (const key in splits) {
     const value = splits[key];
     const slot = slots.get(key) ?? slots.get(key.trim());
-    const seconds = readWhole(value);
-    if (slot !== undefined && seconds !== undefined) {
-      times[slot] = seconds;
-    } else if (isBlank(value)) {
-      continue;
-    } else if (slot === undefined) {
-      ignoredSplits.push(key);
+    if (slot === undefined) {
+      if (!isBlank(value)) {
+        ignoredSplits.push(key);
+      }
+    } else if (typeof value === 'number' && Number.isSafeInteger(value)) {
+      times[slot] = value;
     } else {
-      const problem = `${quoted(value)} ${numberProblem(value)}`;
-      throw damaged(`${path}.splits.${key}`, problem);
+      times[slot] = readUntidySplit(value, `${path}.splits.${key}`);
     }
   }
   return { times, ignoredSplits };

@@ -1,6 +1,9 @@
 import type { Category, Member, Ranks, Status } from './results';
 
-export interface FeedMember extends Member {
+export interface FeedMember extends Omit<Member, 'name'> {
+  id: string;
+  firstName: string;
+  lastName: string;
   /** Keys of the splits that name no checkpoint of the route. */
   ignoredSplits: string[];
 }
@@ -20,7 +23,7 @@ export interface FeedCheckpoint {
   id: string;
   order: number;
   name: string;
-  isFinish?: boolean;
+  isFinish: boolean;
 }
 
 export interface FeedRoute {

@@ -9,9 +9,7 @@ export type Ranks = Partial<Record<RankKind, number>>;
 export type Times = (number | null)[];
 
 export interface Member {
-  id: string;
-  firstName: string;
-  lastName: string;
+  name: string;
   status: Status;
   /** As the feed gave them, the doubtful ones too. */
   times: Times;
@@ -21,9 +19,8 @@ export interface LastSeen {
   /** An index into the route's checkpoints. */
   checkpoint: number;
   seconds: number;
-  /** How many members have a good time there, of how many should. */
+  /** How many members have a good time there. */
   timed: number;
-  expected: number;
 }
 
 export interface Team {

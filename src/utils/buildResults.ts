@@ -1,4 +1,4 @@
-import type { Feed, FeedRoute, FeedTeam } from '../types/feed';
+import type { Feed, FeedMember, FeedRoute, FeedTeam } from '../types/feed';
 import type { Category, Member, Results, Route, Team } from '../types/results';
 import { courseOrder } from './courseOrder';
 import { findFinishIndex } from './finishIndex';
@@ -13,12 +13,17 @@ import { normalise, searchKey } from './searchKey';
 import { teamStatus } from './teamStatus';
 import { teamTotal } from './teamTotal';
 
-function storedMember({ id, firstName, lastName, status, times }: Member) {
-  return { id, firstName, lastName, status, times };
+function buildMember({
+  firstName,
+  lastName,
+  status,
+  times,
+}: FeedMember): Member {
+  return { name: `${firstName} ${lastName}`.trim(), status, times };
 }
 
 function buildTeam(team: FeedTeam, finishIndex: number): Team {
-  const members = team.members.map(storedMember);
+  const members = team.members.map(buildMember);
   const status = teamStatus(members, team.status);
   const good = members.map(member => goodTimes(member.times, finishIndex));
   const passing = passingTimes(good);
@@ -30,7 +35,7 @@ function buildTeam(team: FeedTeam, finishIndex: number): Team {
     status,
     totalSeconds: status === 'FIN' ? teamTotal(team, finishIndex) : undefined,
     ranks: status === 'FIN' ? team.ranks : {},
-    searchKey: searchKey(team.name, members),
+    searchKey: searchKey(team.name, team.members),
     bibKey: normalise(team.bib),
     members,
     passing: passing === members[0].times ? undefined : passing,

@@ -38,7 +38,6 @@ function furthest(followed: Times[], party: Times[]): LastSeen | undefined {
     checkpoint,
     seconds: Math.max(...there),
     timed: there.length,
-    expected: party.length,
   };
 }
 

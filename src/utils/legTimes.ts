@@ -2,6 +2,8 @@ import type { Member } from '../types/results';
 import { goodTimes } from './goodTimes';
 import { finishTime } from './teamTotal';
 
+type Runner = Pick<Member, 'status' | 'times'>;
+
 export type Split =
   | { kind: 'good'; seconds: number; leg: number }
   | { kind: 'doubtful'; seconds: number }
@@ -15,14 +17,14 @@ export interface MemberSplits {
 }
 
 /** The row after the member's last time, if the route has one left. */
-function dnfRow(member: Member, finishIndex: number): number | undefined {
+function dnfRow(member: Runner, finishIndex: number): number | undefined {
   const row = member.times.map(time => time !== null).lastIndexOf(true) + 1;
-  const finished = finishTime(member, finishIndex) !== undefined;
+  const finished = finishTime(member.times, finishIndex) !== undefined;
   return finished || row === member.times.length ? undefined : row;
 }
 
 /** One member's column of the split table. */
-export function legTimes(member: Member, finishIndex: number): MemberSplits {
+export function legTimes(member: Runner, finishIndex: number): MemberSplits {
   const good = goodTimes(member.times, finishIndex);
   const retired = member.status === 'DNF';
   const dnfAt = retired ? dnfRow(member, finishIndex) : undefined;

@@ -1,4 +1,4 @@
-import type { LastSeen, Route, Team } from '../types/results';
+import type { LastSeen, Route, Team, Times } from '../types/results';
 import { isOnCourse } from './lastSeen';
 import { passingOf } from './passingTimes';
 import { ascending, countBelow, median, quantile } from './sortedNumbers';
@@ -21,14 +21,17 @@ export interface LegEstimate {
 }
 
 /**
- * The span of passing times, around the team's own, to take peers from. Of
- * those who left last only the quick have arrived, so it ends before them.
+ * The teams that left the checkpoint at about the same time. Of those who left
+ * last, only the quick ones have reached the next, so those are left out.
  */
-function neighbourhood(route: Route, { checkpoint, seconds }: LastSeen) {
+function neighbours(route: Route, { checkpoint, seconds }: LastSeen): Team[] {
   const left = route.checkpoints[checkpoint].passings;
   const arrived = route.checkpoints[checkpoint + 1].passings;
   // The last arrival but one, since the very last may be a bad reading.
   const turn = Math.min(left.length, arrived.length) - 2;
+  if (turn < 0) {
+    return [];
+  }
   const settledBy =
     left[turn] - STRAGGLER_ALLOWANCE * (arrived[turn] - left[turn]);
   const end = Math.min(
@@ -36,39 +39,44 @@ function neighbourhood(route: Route, { checkpoint, seconds }: LastSeen) {
     countBelow(left, seconds) + NEIGHBOURS.most / 2,
     left.length,
   );
-  return [left[Math.max(0, end - NEIGHBOURS.most)], left[end - 1]];
+  const earliest = left[Math.max(0, end - NEIGHBOURS.most)];
+  return route.teams.filter(team => {
+    const time = passingOf(team)[checkpoint];
+    return time !== null && time >= earliest && time <= left[end - 1];
+  });
+}
+
+/** The time that a pace is measured from. Before the first checkpoint is the start. */
+function timeAt(times: Times, checkpoint: number): number | null {
+  return checkpoint < 0 ? 0 : times[checkpoint];
 }
 
 /** The most similar teams that have done the leg, with it scaled to our pace. */
 function findPeers(route: Route, team: Team, seen: LastSeen) {
   const here = seen.checkpoint;
-  const [earliest, latest] = neighbourhood(route, seen);
   let paceFrom = here - PACE_LEGS;
-  while (passingOf(team)[paceFrom] === null) {
+  while (timeAt(passingOf(team), paceFrom) === null) {
     paceFrom--;
   }
   // At a start line nobody has a pace yet, so all count as equally quick.
-  const ownPace = seen.seconds - (passingOf(team)[paceFrom] ?? 0) || 1;
+  const ownPace = seen.seconds - (timeAt(passingOf(team), paceFrom) ?? 0) || 1;
 
-  const peers = [];
-  for (const other of route.teams) {
+  const peers = neighbours(route, seen).flatMap(other => {
     const times = passingOf(other);
+    const began = timeAt(times, paceFrom);
     const left = times[here];
-    if (left === null || left < earliest || left > latest) {
-      continue;
-    }
     const arrived = times[here + 1];
-    if (arrived === null || times[paceFrom] === null) {
-      continue;
+    if (began === null || left === null || arrived === null) {
+      return [];
     }
-    const pace = left - (times[paceFrom] ?? 0) || 1;
-    peers.push({
+    const pace = left - began || 1;
+    return {
       minutes: ((arrived - left) / 60) * (ownPace / pace),
       unlikeness:
         Math.abs(pace - ownPace) / ownPace +
         Math.abs(left - seen.seconds) / (seen.seconds || 1),
-    });
-  }
+    };
+  });
   return peers.sort((a, b) => a.unlikeness - b.unlikeness).slice(0, PEERS.most);
 }
 

@@ -1,4 +1,5 @@
-import type { Member, Team } from '../types/results';
+import type { FeedMember } from '../types/feed';
+import type { Team } from '../types/results';
 
 /** Letters that NFD leaves whole, and the apostrophes that keyboards type. */
 const FOLDED: Record<string, string> = {
@@ -14,6 +15,10 @@ const FOLDED: Record<string, string> = {
 };
 const FOLDABLE = new RegExp(`[${Object.keys(FOLDED).join('')}]`, 'g');
 
+// Those of Latin, Greek and Cyrillic. Babel turns \p{M} into a far slower pattern.
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const UNTIDY_SPACE = /\s\s+|[^\S ]/g;
+
 /** No keyboard types this, so no query matches across two names. */
 const SEPARATOR = '\u001f';
 
@@ -21,13 +26,13 @@ export function normalise(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+    .replace(COMBINING_MARKS, '')
     .replace(FOLDABLE, letter => FOLDED[letter])
-    .replace(/\s+/g, ' ')
+    .replace(UNTIDY_SPACE, ' ')
     .trim();
 }
 
-export function searchKey(teamName: string, members: Member[]): string {
+export function searchKey(teamName: string, members: FeedMember[]): string {
   // "tomas novak tomas" holds the name in both orders.
   const names = members.map(
     ({ firstName, lastName }) => `${firstName} ${lastName} ${firstName}`,

@@ -3,25 +3,23 @@ import { normalise } from './searchKey';
 
 const NO_NAME = '–';
 
-function fullName({ firstName, lastName }: Member): string {
-  return `${firstName} ${lastName}`.trim();
-}
-
 export function memberName(member: Member): string {
-  return fullName(member) || NO_NAME;
+  return member.name || NO_NAME;
 }
 
 export function memberNames(members: Member[]): string {
   return members.map(memberName).join(', ');
 }
 
+function wordsOf(name: string): string {
+  return normalise(name).split(' ').sort().join(' ');
+}
+
+/** Start lists also write it as "NOVAK Tomas". */
 function isNamedAfterSolo({ name, members }: Team): boolean {
-  if (members.length > 1) {
-    return false;
-  }
-  const { firstName, lastName } = members[0];
-  return [`${firstName} ${lastName}`, `${lastName} ${firstName}`].some(
-    own => own === name || normalise(own) === normalise(name),
+  return (
+    members.length === 1 &&
+    (name === members[0].name || wordsOf(name) === wordsOf(members[0].name))
   );
 }
 
@@ -32,7 +30,10 @@ export interface TeamNames {
 }
 
 export function teamNames(team: Team): TeamNames {
-  const members = team.members.map(fullName).filter(Boolean).join(', ');
+  const members = team.members
+    .map(member => member.name)
+    .filter(Boolean)
+    .join(', ');
   if (team.name === '') {
     return { title: members || NO_NAME, members: '' };
   }

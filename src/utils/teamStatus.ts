@@ -1,4 +1,4 @@
-import type { Member, Status } from '../types/results';
+import type { Status } from '../types/results';
 
 const SEVERITY: Record<Status, number> = {
   FIN: 0,
@@ -9,7 +9,10 @@ const SEVERITY: Record<Status, number> = {
 };
 
 /** The worst member's status. Of the team's own, only a jury's DSQ stands. */
-export function teamStatus(members: Member[], declared?: Status): Status {
+export function teamStatus(
+  members: { status: Status }[],
+  declared?: Status,
+): Status {
   let worst: Status = declared === 'DSQ' ? 'DSQ' : 'FIN';
   for (const { status } of members) {
     if (SEVERITY[status] > SEVERITY[worst]) {

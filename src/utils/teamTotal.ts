@@ -1,11 +1,11 @@
 import type { FeedTeam } from '../types/feed';
-import type { Member } from '../types/results';
+import type { Times } from '../types/results';
 
 export function finishTime(
-  member: Member,
+  times: Times,
   finishIndex: number,
 ): number | undefined {
-  const time = member.times[finishIndex] ?? 0;
+  const time = times[finishIndex] ?? 0;
   return time > 0 ? time : undefined;
 }
 
@@ -16,7 +16,7 @@ export function teamTotal(
 ): number | undefined {
   let slowest = 0;
   for (const member of team.members) {
-    const time = finishTime(member, finishIndex);
+    const time = finishTime(member.times, finishIndex);
     if (time === undefined) {
       return team.totalSeconds;
     }

@@ -28,13 +28,14 @@ export function whereabouts(route: Route, team: Team): Whereabouts | undefined {
     return undefined;
   }
 
+  const stopped = team.members.filter(hasStopped);
   const isWhole = team.status === 'RUN';
   const sighting = seen && {
     checkpointName: route.checkpoints[seen.checkpoint].name,
     seconds: seen.seconds,
     place: isWhole ? placeAt(route, team, seen.checkpoint) : undefined,
     timed: seen.timed,
-    expected: seen.expected,
+    expected: team.members.length - stopped.length,
   };
   const progress = seen?.seconds
     ? Math.min(1, (seen.checkpoint + 1) / (route.finishIndex + 1))
@@ -42,7 +43,7 @@ export function whereabouts(route: Route, team: Team): Whereabouts | undefined {
   const parted =
     onCourse && !isWhole
       ? {
-          stopped: team.members.filter(hasStopped),
+          stopped,
           going: team.members.filter(isGoing),
         }
       : undefined;

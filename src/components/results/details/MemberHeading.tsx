@@ -21,7 +21,7 @@ export const MemberHeading: React.FC<MemberHeadingProps> = ({
 }) => {
   const { statuses } = useStrings();
   const styles = useStyles(stylesFor);
-  const { firstName, lastName, status } = member;
+  const { name, status } = member;
 
   return (
     <View
@@ -30,7 +30,7 @@ export const MemberHeading: React.FC<MemberHeadingProps> = ({
       style={[memberCell, { width }]}
       testID="results-member-heading"
     >
-      <Text style={styles.name}>{`${firstName}\n${lastName}`.trim()}</Text>
+      <Text style={styles.name}>{name.replace(' ', '\n')}</Text>
       {(status === 'DNS' || status === 'DSQ') && (
         <StatusBadge status={status} />
       )}

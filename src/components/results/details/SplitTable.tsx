@@ -68,9 +68,9 @@ export const SplitTable: React.FC<SplitTableProps> = ({
         >
           <View>
             <View style={styles.headings}>
-              {columns.map(({ member }) => (
+              {columns.map(({ member }, column) => (
                 <MemberHeading
-                  key={member.id}
+                  key={column}
                   member={member}
                   width={layout.columnWidth}
                 />
@@ -78,9 +78,9 @@ export const SplitTable: React.FC<SplitTableProps> = ({
             </View>
             {checkpoints.map(({ id, name }, row) => (
               <View key={id} style={[styles.row, { height: heightOf(row) }]}>
-                {columns.map(({ member, splits }) => (
+                {columns.map(({ member, splits }, column) => (
                   <SplitCell
-                    key={member.id}
+                    key={column}
                     subject={`${memberName(member)}, ${name}`}
                     split={splits[row]}
                     width={layout.columnWidth}
@@ -92,8 +92,8 @@ export const SplitTable: React.FC<SplitTableProps> = ({
         </ScrollView>
       </View>
       {columns.map(
-        ({ member, dnfUnderTable }) =>
-          dnfUnderTable && <RetiredNote key={member.id} member={member} />,
+        ({ member, dnfUnderTable }, column) =>
+          dnfUnderTable && <RetiredNote key={column} member={member} />,
       )}
     </View>
   );
