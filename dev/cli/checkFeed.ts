@@ -1,7 +1,8 @@
 import { readFeed } from '../../src/lib/readFeed';
 import { buildResults } from '../../src/utils/buildResults';
-import { oneLine, runOnFeedFile } from './feedFile';
+import { runOnFeedFile } from './feedFile';
 import { feedWarnings } from './feedWarnings';
+import { oneLine } from './oneLine';
 import { resultsTable } from './resultsTable';
 
 runOnFeedFile('check-feed', text => {

@@ -1,5 +1,5 @@
 import type { Results } from '../../src/types/results';
-import { oneLine } from './feedFile';
+import { oneLine } from './oneLine';
 
 const HEADER = 'race route team bib name status total overall group category';
 
