@@ -1,8 +1,9 @@
 import type { Pin } from '../types/choices';
 import type { Move, Snapshot, TeamMove } from '../types/download';
-import type { Results, Status, Team } from '../types/results';
+import type { Results, Status } from '../types/results';
 import { isOnCourse } from './lastSeen';
 import { isSameTeam, pinnedTeams } from './pinnedTeams';
+import type { PinnedTeam } from './pinnedTeams';
 
 const ENDINGS: Partial<Record<Status, Move>> = {
   FIN: { kind: 'finished' },
@@ -10,28 +11,36 @@ const ENDINGS: Partial<Record<Status, Move>> = {
   DSQ: { kind: 'disqualified' },
 };
 
-export function moveBetween(before: Team, after: Team): Move | undefined {
-  const ending = ENDINGS[after.status];
-  if (ending && after.status !== before.status) {
+/** Goes by the checkpoint's id, since the organiser may have changed the route. */
+function checkpointsGained(before: PinnedTeam, after: PinnedTeam): number {
+  const reached = after.team.lastSeen?.checkpoint ?? -1;
+  if (!before.team.lastSeen) {
+    // A finish or a disqualification that is taken back is no progress.
+    const hadEnded = ENDINGS[before.team.status] && !isOnCourse(before.team);
+    return hadEnded ? 0 : reached + 1;
+  }
+  const { id } = before.route.checkpoints[before.team.lastSeen.checkpoint];
+  const from = after.route.checkpoints.findIndex(each => each.id === id);
+  return from < 0 ? 0 : reached - from;
+}
+
+function moveBetween(before: PinnedTeam, after: PinnedTeam): Move | undefined {
+  const ending = ENDINGS[after.team.status];
+  if (ending && after.team.status !== before.team.status) {
     return ending;
   }
-  // A finish or a disqualification that is taken back is no progress.
-  const wasReinstated =
-    ENDINGS[before.status] && !isOnCourse(before) && !before.lastSeen;
-  if (wasReinstated || !isOnCourse(after)) {
-    return undefined;
-  }
-  const checkpoints =
-    (after.lastSeen?.checkpoint ?? -1) - (before.lastSeen?.checkpoint ?? -1);
-  return checkpoints > 0 ? { kind: 'advanced', checkpoints } : undefined;
+  const checkpoints = checkpointsGained(before, after);
+  return isOnCourse(after.team) && checkpoints > 0
+    ? { kind: 'advanced', checkpoints }
+    : undefined;
 }
 
 function allPinned({ races }: Results, pins: Pin[]) {
   return races.flatMap(race =>
-    pinnedTeams(race, pins).map(({ team }) => ({
+    pinnedTeams(race, pins).map(pinned => ({
+      ...pinned,
       raceId: race.id,
-      teamId: team.id,
-      team,
+      teamId: pinned.team.id,
     })),
   );
 }
@@ -51,11 +60,11 @@ export function movesSince(
   const standing = sameVersion ? previous.moves : [];
   const earlier = allPinned(previous.results, pins);
 
-  return allPinned(results, pins).flatMap(({ team, ...ref }) => {
-    const before = earlier.find(each => isSameTeam(each, ref));
+  return allPinned(results, pins).flatMap(after => {
+    const before = earlier.find(each => isSameTeam(each, after));
     const move =
-      (before && moveBetween(before.team, team)) ??
-      standing.find(each => isSameTeam(each, ref))?.move;
-    return move ? [{ ...ref, move }] : [];
+      (before && moveBetween(before, after)) ??
+      standing.find(each => isSameTeam(each, after))?.move;
+    return move ? { raceId: after.raceId, teamId: after.teamId, move } : [];
   });
 }
