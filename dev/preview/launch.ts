@@ -24,9 +24,7 @@ export function launchChromium() {
 }
 
 /** Runs what `npm run dev` runs, on a free port. */
-export function launchPreview(
-  mode: 'development' | 'production' = 'development',
-) {
+export function launchPreview() {
   const vite = spawn(
     process.execPath,
     ['node_modules/vite/bin/vite.js', 'dev/preview', '--port', '0'],
@@ -34,7 +32,7 @@ export function launchPreview(
       cwd: ROOT,
       env: {
         ...process.env,
-        NODE_ENV: mode,
+        NODE_ENV: 'development',
         NO_COLOR: '1',
         FORCE_COLOR: undefined,
       },
