@@ -27,7 +27,7 @@ export function launchChromium() {
 export function launchPreview() {
   const vite = spawn(
     process.execPath,
-    ['node_modules/vite/bin/vite.js', 'dev/preview', '--port', '0'],
+    ['node_modules/vite/bin/vite.js', 'dev/preview', '--port=0', '--mode=test'],
     {
       cwd: ROOT,
       env: {

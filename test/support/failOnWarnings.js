@@ -1,8 +1,9 @@
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockReset();
-  jest.spyOn(console, 'error').mockReset();
-});
+const spies = ['warn', 'error'].map(level =>
+  jest.spyOn(console, level).mockImplementation(),
+);
+
+beforeEach(() => spies.forEach(spy => spy.mockClear()));
 
 afterEach(() => {
-  expect([...console.warn.mock.calls, ...console.error.mock.calls]).toEqual([]);
+  expect(spies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });
