@@ -71,6 +71,16 @@ describe('in a long list,', () => {
     },
   );
 
+  test('clearing a search shows the top, with the team just pinned in it', async () => {
+    const page = await scrolledBy(0);
+    await page.getByRole('searchbox').fill('steady 200');
+    await page.getByLabel('Pin Steady 200').click();
+    await page.getByLabel('Clear search').click();
+    const list = page.getByTestId('results-team-list');
+
+    expect(await list.evaluate(element => element.scrollTop)).toBe(0);
+  });
+
   test('a search shows the top', async () => {
     const page = await scrolledBy(5000);
     await page.getByTestId('results-team-Steady 58-row').waitFor();

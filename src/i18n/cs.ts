@@ -4,6 +4,7 @@ import { durationText, withThousands } from './numbers';
 
 const NO_BREAK_SPACE = '\u00a0';
 
+const unbroken = (text: string) => text.replaceAll(' ', NO_BREAK_SPACE);
 const number = (value: number) => withThousands(value, NO_BREAK_SPACE);
 
 function count(value: number, one: string, few: string, many: string): string {
@@ -25,7 +26,11 @@ const pinnedTeams = (value: number) =>
   count(value, 'připnutý tým', 'připnuté týmy', 'připnutých týmů');
 
 export const cs: Strings = {
-  dates: { locale, full: 'd. M. yyyy H:mm', short: 'd. M. H:mm' },
+  dates: {
+    locale,
+    full: unbroken('d. M. yyyy H:mm'),
+    short: unbroken('d. M. H:mm'),
+  },
 
   results: 'Výsledky',
   settings: 'Nastavení',
@@ -105,7 +110,7 @@ export const cs: Strings = {
   // Names from the feed cannot be declined, so each follows a colon or a noun.
   course: {
     noCheckpoint: 'Zatím bez mezičasu',
-    placeThere: value => `průběžně${NO_BREAK_SPACE}${ordinal(value)}`,
+    placeThere: value => unbroken(`průběžně ${ordinal(value)}`),
     timed: (timed, expected) => `změřeno ${timed} ${outOf(expected)}`,
     gotAsFarAs: checkpoint => `Poslední kontrola: ${checkpoint}`,
     parted: (stopped, going) => `Končí: ${stopped} · Dál na trati: ${going}`,

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import React, { useCallback } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useRoom } from '../../hooks/useRoom';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { useStyles, useTheme } from '../../hooks/useTheme';
@@ -22,6 +23,7 @@ export const SearchField: React.FC = () => {
   const { filters } = useStrings();
   const theme = useTheme();
   const styles = useStyles(stylesFor);
+  const { isNarrow } = useRoom();
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectQuery);
 
@@ -34,7 +36,7 @@ export const SearchField: React.FC = () => {
       <TextInput
         role="searchbox"
         aria-label={filters.search}
-        placeholder={filters.searchHint}
+        placeholder={isNarrow ? filters.search : filters.searchHint}
         placeholderTextColor={theme.quiet}
         value={query}
         onChangeText={text => dispatch(search(text))}

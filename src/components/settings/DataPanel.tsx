@@ -50,6 +50,6 @@ export const DataPanel: React.FC = () => {
 const stylesFor = (theme: Theme) =>
   StyleSheet.create({
     line: { ...spread, marginBottom: space.xs },
-    label: { ...font.body, color: theme.text },
+    label: { ...font.body, flexShrink: 1, color: theme.text },
     value: { ...font.body, color: theme.quiet },
   });

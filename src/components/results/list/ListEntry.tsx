@@ -12,7 +12,7 @@ import { SectionHeading } from './SectionHeading';
 interface ListEntryProps {
   item: ListItem;
   scope: Scope;
-  holdRow: (team: Team) => void;
+  holdRow?: (team: Team) => void;
 }
 
 export const ListEntry: React.FC<ListEntryProps> = ({

@@ -6,7 +6,11 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { useRowAnchor } from '../../../hooks/useRowAnchor';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTheme } from '../../../hooks/useTheme';
-import { selectListItems, selectQuery } from '../../../store/selectors';
+import {
+  selectIsSearching,
+  selectListItems,
+  selectQuery,
+} from '../../../store/selectors';
 import { download } from '../../../store/thunks/download';
 import { space } from '../../../styles/metrics';
 import type { ListItem } from '../../../types/list';
@@ -36,7 +40,11 @@ export const TeamList: React.FC<TeamListProps> = ({ scope, header }) => {
   const isPulled = useAppSelector(state => state.download.running === 'pull');
 
   const list = useRef<FlashListRef<ListItem>>(null);
-  const { holdRow, restoreRow } = useRowAnchor(list);
+  const anchor = useRowAnchor(list);
+  // A pin does not change search results, so there is nothing to hold against.
+  const holdRow = useAppSelector(selectIsSearching)
+    ? undefined
+    : anchor.holdRow;
   useScrollToTop(list);
 
   useLayoutEffect(() => {
@@ -59,7 +67,7 @@ export const TeamList: React.FC<TeamListProps> = ({ scope, header }) => {
       getItemType={itemType}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={NO_ANCHORING}
-      onCommitLayoutEffect={restoreRow}
+      onCommitLayoutEffect={anchor.restoreRow}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={

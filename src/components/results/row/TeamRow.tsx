@@ -29,7 +29,7 @@ interface TeamRowProps {
   categoryId: string;
   isPinnedCopy: boolean;
   /** Keeps the row where it is on the screen through the next change of the list. */
-  holdRow: (team: Team) => void;
+  holdRow?: (team: Team) => void;
 }
 
 export const TeamRow = memo<TeamRowProps>(props => {
@@ -55,7 +55,7 @@ export const TeamRow = memo<TeamRowProps>(props => {
 
   const pinOrUnpin = () => {
     if (!isPinnedCopy) {
-      holdRow(team);
+      holdRow?.(team);
     }
     dispatch(togglePin(teamRef));
   };
