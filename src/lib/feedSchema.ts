@@ -6,6 +6,7 @@ import {
   numberProblem,
   readDecimal,
   readFlag,
+  readStatus,
   readText,
   readWhole,
 } from './feedValues';
@@ -43,6 +44,11 @@ const flag: Kind = {
   message: 'is neither true nor false',
 };
 
+const status: Kind = {
+  check: input => STATUSES.includes(readStatus(input)),
+  message: `is not one of ${STATUSES.join(', ')}`,
+};
+
 function required({ check, message }: Kind) {
   return v.custom<unknown>(check, message);
 }
@@ -52,18 +58,6 @@ function optional({ check, message }: Kind) {
     v.custom<unknown>(input => check(input) || isBlank(input), message),
   );
 }
-
-function inCapitals<Schema extends v.GenericSchema>(schema: Schema) {
-  return v.pipe(
-    v.unknown(),
-    v.transform(input =>
-      isBlank(input) ? undefined : readText(input).toUpperCase() || input,
-    ),
-    schema,
-  );
-}
-
-const status = v.picklist(STATUSES, `is not one of ${STATUSES.join(', ')}`);
 
 function record<Entries extends v.ObjectEntries>(entries: Entries) {
   return v.object(entries, 'is not an object');
@@ -77,7 +71,7 @@ const member = record({
   id: required(text),
   firstName: optional(text),
   lastName: optional(text),
-  status: inCapitals(status),
+  status: required(status),
   // Which splits count depends on the route, so `readSplits` checks them.
   splits: v.optional(v.unknown()),
 });
@@ -88,7 +82,7 @@ const team = record({
   categoryId: required(text),
   bib: optional(text),
   name: optional(text),
-  status: v.optional(inCapitals(v.optional(status))),
+  status: optional(status),
   totalSeconds: optional(whole),
   rankOverall: optional(whole),
   rankGroup: optional(whole),

@@ -1,4 +1,5 @@
 // Single values, in all the spellings that organisers' tools give them.
+import type { Status } from '../types/results';
 
 const DECIMAL = /^[+-]?\d+(?:[.,]\d+)?$/;
 
@@ -24,6 +25,11 @@ export function readText(value: unknown): string {
     return value.trim();
   }
   return typeof value === 'number' ? String(value) : '';
+}
+
+/** The schema checks that what this gives is a status. */
+export function readStatus(value: unknown): Status {
+  return readText(value).toUpperCase() as Status;
 }
 
 export function readFlag(value: unknown): boolean | undefined {

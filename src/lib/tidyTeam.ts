@@ -1,6 +1,6 @@
 import type { FeedTeam } from '../types/feed';
 import type { ParsedTeam } from './feedSchema';
-import { readText, readWhole } from './feedValues';
+import { readStatus, readText, readWhole } from './feedValues';
 import { indexIds } from './indexIds';
 import { readSplits } from './readSplits';
 import type { Slots } from './readSplits';
@@ -22,7 +22,7 @@ export function tidyTeam(
     bib: readText(team.bib),
     name: readText(team.name),
     categoryId: readText(team.categoryId),
-    status: team.status,
+    status: readStatus(team.status) || undefined,
     totalSeconds: readPositive(team.totalSeconds),
     ranks: {
       overall: readPositive(team.rankOverall),
@@ -39,7 +39,7 @@ export function tidyTeam(
         id: readText(member.id),
         firstName: readText(member.firstName),
         lastName: readText(member.lastName),
-        status: member.status,
+        status: readStatus(member.status),
         times: splits.times,
         ignoredSplits: splits.ignoredSplits,
       };

@@ -9,7 +9,7 @@ import { passingOf, passingsAt, passingTimes } from './passingTimes';
 import { raceLabel } from './raceLabel';
 import { rankTeams } from './ranking';
 import { routeCategories } from './routeCategories';
-import { normalise, searchKey } from './searchKey';
+import { searchKeys } from './searchKey';
 import { teamStatus } from './teamStatus';
 import { teamTotal } from './teamTotal';
 
@@ -27,6 +27,7 @@ function buildTeam(team: FeedTeam, finishIndex: number): Team {
   const status = teamStatus(members, team.status);
   const good = members.map(member => goodTimes(member.times, finishIndex));
   const passing = passingTimes(good);
+  const { searchKey, bibKey } = searchKeys(team);
   return {
     id: team.id,
     bib: team.bib,
@@ -35,8 +36,8 @@ function buildTeam(team: FeedTeam, finishIndex: number): Team {
     status,
     totalSeconds: status === 'FIN' ? teamTotal(team, finishIndex) : undefined,
     ranks: status === 'FIN' ? team.ranks : {},
-    searchKey: searchKey(team.name, team.members),
-    bibKey: normalise(team.bib),
+    searchKey,
+    bibKey,
     members,
     passing: passing === members[0].times ? undefined : passing,
     lastSeen: lastSeen({ status, members }, good),

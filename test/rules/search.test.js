@@ -44,6 +44,7 @@ test.each([
   ['yilmaz', 'Yılmaz'],
   ['o’neill', "O'Neill"],
   ["o'neill", 'O’Neill'],
+  ['novakova', 'Nová\u00adková'],
   ['hének', 'Hének'.normalize('NFD')],
 ])('"%s" finds %s', (query, name) => {
   expect(finds(query, team('A', [person(name)]))).toBe(true);
