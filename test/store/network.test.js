@@ -1,5 +1,6 @@
 // The real axios client against a server on loopback. Only the clock is fake.
 import { gzipSync } from 'node:zlib';
+import axios from 'axios';
 import { createAxiosFeedClient } from '../../src/lib/axiosFeedClient';
 import { selectFailure, selectListItems } from '../../src/store/selectors';
 import { download } from '../../src/store/thunks/download';
@@ -98,4 +99,12 @@ test('the request refuses a cached copy', async () => {
   expect(server.requests[0].headers['cache-control']).toBe(
     'no-cache, no-store',
   );
+});
+
+// Only a phone has a cookie jar, so here we can see only the setting.
+test('the request takes and sends no cookies', async () => {
+  const get = jest.spyOn(axios, 'get');
+  await refresh();
+
+  expect(get.mock.lastCall[1].withCredentials).toBe(false);
 });
