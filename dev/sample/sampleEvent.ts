@@ -10,7 +10,7 @@ const HOUR_MS = 3_600_000;
 const START = Date.parse('2026-06-05T20:00:00Z');
 
 /** The first teams are home on the long route, and most are still out. */
-export const MID_RACE_HOUR = 15;
+const MID_RACE_HOUR = 15;
 
 /** About 3,000 people. */
 function edition(year: number, date: string): FeedRace {

@@ -1,4 +1,5 @@
 // The real axios client against a server on loopback. Only the clock is fake.
+import { setTimeout as sleepInRealTime } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import axios from 'axios';
 import { createAxiosFeedClient } from '../../src/lib/axiosFeedClient';
@@ -50,9 +51,14 @@ test.each([
   await expectFailure(kind, refresh);
 });
 
+async function sendOneByte(response) {
+  await new Promise(sent => response.write(' ', sent));
+  await sleepInRealTime(10);
+}
+
 test.each([
   ['silence', () => {}],
-  ['a trickle', response => new Promise(sent => response.write(' ', sent))],
+  ['a trickle', sendOneByte],
 ])('%s is given up after 20 s, and loses nothing', async (_, eachSecond) => {
   server.answer = () => {};
 
