@@ -6,6 +6,7 @@ import {
   steadyField,
   team,
 } from '../test/support/builders';
+import { serving } from '../test/support/feedServer';
 import { openAndDownload, openPreview } from './preview';
 
 const twoTeams = feed(finisher('Ace', 4000), finisher('Bee', 5000));
@@ -22,9 +23,12 @@ test('no request is made before the tap, and one after it', async () => {
 
 test('download, pin, restart and browse, with the server down', async () => {
   const { page, server } = await openAndDownload(twoTeams);
-  server.stop();
   await page.getByLabel('Pin Bee').click();
-  await page.getByTestId('results-pinned-Bee-button').click();
+  // Writes keep their order, so once a refresh shows, the pin is stored too.
+  server.answer = serving(feed(finisher('Cub', 3000), finisher('Bee', 5000)));
+  await page.getByLabel('Refresh results').click();
+  await page.getByTestId('results-team-Cub-row').waitFor();
+  server.stop();
   await page.reload();
 
   await page.getByRole('searchbox').fill('BEE');

@@ -45,5 +45,6 @@ export async function openAndDownload(feed, width) {
   const opened = await openPreview(feed, width);
   await opened.page.getByText('Download results').click();
   await opened.page.getByTestId(/-row$/).first().waitFor();
+  await opened.page.evaluate('document.fonts.ready');
   return opened;
 }

@@ -1,3 +1,7 @@
+/* Android's system font, so that text wraps here as it does there. */
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/700.css';
+
 @font-face {
   font-family: 'Comfortaa-Bold';
   src: url('../../src/assets/fonts/Comfortaa-Bold.ttf');
