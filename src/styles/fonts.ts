@@ -14,5 +14,5 @@ export const font = {
   digits: { fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
-/** Titles are large already: at twice the size, one word would not fit. */
+/** At twice its size, a screen's or a column's title would break mid-word. */
 export const TITLE_MAX_SCALE = 1.4;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useRoom } from '../../../hooks/useRoom';
 import { useStrings } from '../../../hooks/useStrings';
 import { useStyles } from '../../../hooks/useTheme';
-import { font } from '../../../styles/fonts';
+import { font, TITLE_MAX_SCALE } from '../../../styles/fonts';
 import type { Theme } from '../../../styles/themes';
 import type { DetailFacts } from '../../../utils/detailFacts';
 import { memberName } from '../../../utils/teamNames';
@@ -40,7 +40,12 @@ export const SplitTable: React.FC<SplitTableProps> = ({
       <View style={styles.row}>
         <View style={styles.names}>
           <View style={styles.corner}>
-            <Text style={styles.cornerText}>{details.checkpoint}</Text>
+            <Text
+              maxFontSizeMultiplier={TITLE_MAX_SCALE}
+              style={styles.cornerText}
+            >
+              {details.checkpoint}
+            </Text>
           </View>
           {checkpoints.map(({ id, name }, row) => (
             <View
