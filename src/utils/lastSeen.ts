@@ -1,4 +1,5 @@
 import type { LastSeen, Member, Team, Times } from '../types/results';
+import { lastTimedIndex } from './lastTimedIndex';
 
 type Party = Pick<Team, 'status' | 'members'>;
 
@@ -15,14 +16,6 @@ export function isOnCourse({ status, members }: Party): boolean {
   return (
     status === 'RUN' || (members.some(isGoing) && members.some(hasStopped))
   );
-}
-
-function lastTimedIndex(times: Times): number {
-  let index = times.length - 1;
-  while (index >= 0 && times[index] === null) {
-    index--;
-  }
-  return index;
 }
 
 /** The furthest that any of `followed` got, and who of `party` was timed there. */

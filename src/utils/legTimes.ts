@@ -1,5 +1,6 @@
 import type { Member } from '../types/results';
 import { goodTimes } from './goodTimes';
+import { lastTimedIndex } from './lastTimedIndex';
 import { finishTime } from './teamTotal';
 
 type Runner = Pick<Member, 'status' | 'times'>;
@@ -18,7 +19,7 @@ export interface MemberSplits {
 
 /** The row after the member's last time, if the route has one left. */
 function dnfRow(member: Runner, finishIndex: number): number | undefined {
-  const row = member.times.map(time => time !== null).lastIndexOf(true) + 1;
+  const row = lastTimedIndex(member.times) + 1;
   const finished = finishTime(member.times, finishIndex) !== undefined;
   return finished || row === member.times.length ? undefined : row;
 }

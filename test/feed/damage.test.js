@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readFeed } from '../../src/lib/readFeed';
 import { buildResults } from '../../src/utils/buildResults';
 import { anyAlteredFeed } from '../support/arbitraries';
-import { finisher, person, race, team } from '../support/builders';
+import { finisher, person, race, team, withValueAt } from '../support/builders';
 
 const soundText = JSON.stringify({
   races: [
@@ -21,11 +21,7 @@ function refusalOf(text) {
 
 /** The sound feed with another value at a path such as `races[0].id`. */
 function textWith(path, value) {
-  const document = JSON.parse(soundText);
-  const keys = path.match(/\w+/g);
-  const last = keys.pop();
-  keys.reduce((node, key) => node[key], document)[last] = value;
-  return JSON.stringify(document);
+  return withValueAt(soundText, path.match(/\w+/g), value);
 }
 
 test.each([

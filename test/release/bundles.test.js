@@ -1,6 +1,7 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { relative, sep } from 'node:path';
+import { bundleForRelease } from '../../dev/bundleForRelease';
 
 const HERMES_FOLDER = {
   linux: 'linux64-bin',
@@ -18,12 +19,9 @@ describe.each(['android', 'ios'])('the %s release bundle', system => {
   let sources;
 
   beforeAll(() => {
-    mkdirSync('build', { recursive: true });
-    const options = `--platform ${system} --dev false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`;
-    execFileSync(
-      process.execPath,
-      ['node_modules/react-native/cli.js', 'bundle', ...options.split(' ')],
-      { stdio: 'pipe' },
+    bundleForRelease(
+      bundle,
+      `--platform ${system} --entry-file index.js --sourcemap-output ${bundle}.map`,
     );
     sources = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources.map(
       path => relative('.', path).replaceAll(sep, '/'),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { STATUSES } from '../../src/types/results';
-import { feed, finisher, member, team } from './builders';
+import { feed, finisher, member, team, withValueAt } from './builders';
 
 fc.configureGlobal({ seed: 2027, numRuns: 200 });
 
@@ -73,9 +73,4 @@ const anyValue = fc.oneof(
 /** The text of a sound feed with one value changed or removed. */
 export const anyAlteredFeed = fc
   .tuple(fc.constantFrom(...pathsIn(JSON.parse(SOUND_FEED))), anyValue)
-  .map(([path, value]) => {
-    const document = JSON.parse(SOUND_FEED);
-    const parent = path.slice(0, -1).reduce((node, key) => node[key], document);
-    parent[path.at(-1)] = value;
-    return JSON.stringify(document);
-  });
+  .map(([path, value]) => withValueAt(SOUND_FEED, path, value));

@@ -80,3 +80,11 @@ export const rankedAlone = one => ranked(one).teams[0];
 export const teamOn = (route, id) => route.teams.find(each => each.id === id);
 
 export const idsOf = items => items.map(item => item.id);
+
+/** A feed's text with another value at the end of these keys. */
+export function withValueAt(text, keys, value) {
+  const document = JSON.parse(text);
+  const parent = keys.slice(0, -1).reduce((node, key) => node[key], document);
+  parent[keys.at(-1)] = value;
+  return JSON.stringify(document);
+}
