@@ -6,10 +6,11 @@ const CUTS = [0.25, 0.5, 0.75, 1];
 
 runOnFeedFile('backtest', text => {
   const { races } = readFeed(text);
-  const trialsByCut = CUTS.map(share =>
-    races.flatMap(({ routes, categories }) =>
-      routes.flatMap(route => replay(route, categories, share)),
-    ),
+  const replays = races.flatMap(({ routes, categories }) =>
+    routes.map(route => replay(route, categories, CUTS)),
+  );
+  const trialsByCut = CUTS.map((_, index) =>
+    replays.flatMap(cuts => cuts[index]),
   );
   if (trialsByCut.flat().length === 0) {
     throw new Error('nothing to replay: the feed needs finishers with splits');

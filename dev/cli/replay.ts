@@ -28,19 +28,22 @@ function trialsOf(then: Route, final: Route): Trial[] {
   });
 }
 
-/** Cuts a finished route at a share of its median finish time, and estimates. */
+/** Cuts a finished route at each share of its median finish time, and estimates. */
 export function replay(
   route: FeedRoute,
   categories: Category[],
-  share: number,
-): Trial[] {
+  shares: number[],
+): Trial[][] {
   const final = buildRoute(route, categories);
   const totals = final.teams.flatMap(team => team.totalSeconds ?? []);
   if (totals.length === 0) {
-    return [];
+    return shares.map(() => []);
   }
-  const cut = cutRoute(route, median(totals) * share);
-  return trialsOf(buildRoute(cut, categories), final);
+  const medianTotal = median(totals);
+  return shares.map(share => {
+    const cut = cutRoute(route, medianTotal * share);
+    return trialsOf(buildRoute(cut, categories), final);
+  });
 }
 
 function rounded(value: number): number | null {
